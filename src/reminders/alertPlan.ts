@@ -1,0 +1,97 @@
+import { ALERT_AGAIN_AFTER, DAY, MOST_PENDING_ALERTS } from '../constants/limits';
+import type { AlertAction, AlertPayload } from '../device/types';
+import { allChildren } from '../storage/children';
+import { readSettings } from '../storage/settings';
+import type { Records } from '../storage/store';
+import type { Child } from '../types';
+import { capitalised } from '../utils/text';
+import { createTimeText, type TimeText } from '../utils/timeText';
+import { openStandings } from './lookup';
+import type { Occurrence } from './occurrences';
+import { snoozeEnd, type Standing } from './standing';
+import { lastLoggedText, reminderTitle } from './wording';
+
+export interface PlannedAlert {
+  id: string;
+  fireAt: number;
+  payload: AlertPayload;
+  actions: AlertAction[];
+}
+
+export interface AlertPlan {
+  /** What must be pending, soonest first. */
+  alerts: PlannedAlert[];
+  /** Ids whose time has come but whose occurrence is unanswered. Shown or about to fire, they are left alone. */
+  ringing: string[];
+  hasReminders: boolean;
+}
+
+const LEADS = { due: 'Due', snooze: 'Snoozed, was due', again: 'Nothing logged, was due' };
+const OPEN_THE_APP = 'Open Nightjar to keep reminders coming.';
+
+interface Ring {
+  id: string;
+  kind: keyof typeof LEADS;
+  fireAt: number;
+  child: Child;
+  standing: Standing;
+  occurrence: Occurrence;
+}
+
+const ringsOf = (child: Child, standing: Standing, repeatUntil: number, now: number): Ring[] =>
+  standing.open.flatMap(occurrence => {
+    const { at, lapsesAt } = occurrence;
+    // The instant is part of the id, so an alert that a correction has moved can never pass for the current one.
+    const ring = (kind: Ring['kind'], fireAt: number): Ring => {
+      const id = [child.id, standing.reminder.id, kind, fireAt].join('/');
+      return { id, kind, fireAt, child, standing, occurrence };
+    };
+    const snoozeAt = snoozeEnd(standing.reminder, occurrence);
+    const repeats = at <= repeatUntil ? ALERT_AGAIN_AFTER.map(delay => ring('again', at + delay)) : [];
+    return [
+      ...(snoozeAt && at <= now ? [] : [ring('due', at)]),
+      ...(snoozeAt ? [ring('snooze', snoozeAt)] : repeats),
+    ].filter(({ fireAt }) => fireAt < lapsesAt);
+  });
+
+const alertFor = (ring: Ring, time: TimeText, runsOut: boolean): PlannedAlert => {
+  const { id, kind, fireAt, child, standing, occurrence } = ring;
+  const due = `${LEADS[kind]} ${time.weekdayClock(occurrence.at)}`;
+  const lastLogged = capitalised(lastLoggedText(standing, at => time.seenFrom(at, fireAt)));
+  return {
+    id,
+    fireAt,
+    payload: {
+      title: `${child.name}: ${reminderTitle(standing.reminder)}`,
+      body: `${due}. ${lastLogged}.${runsOut ? ` ${OPEN_THE_APP}` : ''}`,
+      data: { childId: child.id, reminderId: standing.reminder.id, occurrence: occurrence.key },
+    },
+    actions: ['log', 'snooze'],
+  };
+};
+
+/**
+ * The alerts that the records imply. Everything counts towards the cap: `reserved` places that are taken by other
+ * alerts, and ringing ones that the phone still holds as `pending`.
+ */
+export const planAlerts = (records: Records, pending: string[], reserved: number): AlertPlan => {
+  const { now } = records;
+  const { clock24h, alertAgain } = readSettings(records);
+  const reminders = allChildren(records).flatMap(child =>
+    openStandings(records, child.id, MOST_PENDING_ALERTS + 1).map(standing => ({ child, standing })),
+  );
+  const rings = reminders
+    .flatMap(({ child, standing }) => ringsOf(child, standing, alertAgain ? now + DAY : -Infinity, now))
+    .sort((a, b) => a.fireAt - b.fireAt || (a.id < b.id ? -1 : 1));
+  const ringing = rings.filter(ring => ring.fireAt <= now).map(ring => ring.id);
+  const future = rings.slice(ringing.length);
+  const room = MOST_PENDING_ALERTS - reserved - ringing.filter(id => pending.includes(id)).length;
+  const soonest = future.slice(0, Math.max(0, room));
+  const last = soonest.length < future.length && soonest.filter(ring => ring.kind !== 'again').pop();
+  const time = createTimeText(records, clock24h);
+  return {
+    alerts: soonest.map(ring => alertFor(ring, time, ring === last)),
+    ringing,
+    hasReminders: reminders.length > 0,
+  };
+};
