@@ -2,6 +2,7 @@ import { DAY } from '../constants/limits';
 import { dosesOf } from '../storage/doses';
 import type { Records } from '../storage/store';
 import type { Dose, Zone } from '../types';
+import { offsetText } from '../utils/timeText';
 
 export interface MedicineFacts {
   lastDose: Dose | undefined;
@@ -19,3 +20,9 @@ export const offsetMinAt = (instant: number, zone: Zone): number => Math.round(z
 /** Compared at the dose's own instant, so daylight saving alone never counts as another zone. */
 export const loggedInAnotherZone = (dose: Dose, zone: Zone): boolean =>
   dose.tzOffsetMin !== offsetMinAt(dose.givenAt, zone);
+
+/** What is shown beside a dose's time: who gave it, and the zone indicator. */
+export const circumstancesOf = (dose: Dose, zone: Zone): string[] => [
+  ...(dose.givenBy ? [`given by ${dose.givenBy}`] : []),
+  ...(loggedInAnotherZone(dose, zone) ? [`logged in another time zone (${offsetText(dose.tzOffsetMin)})`] : []),
+];

@@ -94,11 +94,13 @@ export const detachDose = (tx: Transaction, doseId: string, withReminder: boolea
   skipsCausedBy(tx, doseId).forEach(skip => skipTable.remove(tx, skip.id));
 };
 
+export interface OwnReminder {
+  standing: Standing;
+  replacedAnother: boolean;
+}
+
 /** The unfinished reminder that hangs on a dose, and whether it took another's place. */
-export const reminderOfDose = (
-  records: Records,
-  doseId: string,
-): { standing: Standing; replacedAnother: boolean } | undefined => {
+export const reminderOfDose = (records: Records, doseId: string): OwnReminder | undefined => {
   const standing = remindersAnchoredTo(records, doseId)
     .filter(reminder => reminder.state === 'active')
     .map(reminder => standingOf(records, reminder))

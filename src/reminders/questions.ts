@@ -1,3 +1,4 @@
+import { childTable } from '../storage/children';
 import { dosesOf, doseTable, lastDoseOf } from '../storage/doses';
 import { reminderTable } from '../storage/reminders';
 import type { Records, Transaction } from '../storage/store';
@@ -14,7 +15,7 @@ export interface FollowUp {
   formReminder?: Reminder;
 }
 
-export type Question = { dose: Dose; standing: Standing } & (
+export type Question = { childName: string; dose: Dose; standing: Standing } & (
   { kind: 'replace'; replacement: Standing } | { kind: 'skip'; occurrence: Occurrence }
 );
 
@@ -49,8 +50,9 @@ const restOfSeries = (records: Records, dose: Dose, old: Reminder & IntervalTimi
 
 const questionAbout = (records: Records, dose: Dose, standing: Standing, formReminder?: Reminder): Question | null => {
   const { reminder, overdue, open, zoneChanges } = standing;
+  const subject = { childName: childTable.get(records, dose.childId).name, dose, standing };
   if (reminder.medicineKey === null) {
-    return overdue ? { kind: 'skip', dose, standing, occurrence: overdue } : null;
+    return overdue ? { kind: 'skip', ...subject, occurrence: overdue } : null;
   }
   if (reminder.medicineKey !== dose.medicineKey || reminder.id === formReminder?.id) {
     return null;
@@ -58,7 +60,7 @@ const questionAbout = (records: Records, dose: Dose, standing: Standing, formRem
   if (reminder.type === 'fixedTimes') {
     const nearest = nearestClockTime(reminder, dose.givenAt, records.zone, zoneChanges);
     const occurrence = open.find(({ key }) => key === nearest);
-    return occurrence ? { kind: 'skip', dose, standing, occurrence } : null;
+    return occurrence ? { kind: 'skip', ...subject, occurrence } : null;
   }
   if (reminder.anchorDoseId === dose.id) {
     return null;
@@ -67,7 +69,7 @@ const questionAbout = (records: Records, dose: Dose, standing: Standing, formRem
     formReminder ??
     intervalsFor(records, dose).find(own => own.reminder.anchorDoseId === dose.id)?.reminder ??
     restOfSeries(records, dose, reminder, standing);
-  return { kind: 'replace', dose, standing, replacement: standingOf(records, replacement) };
+  return { kind: 'replace', ...subject, replacement: standingOf(records, replacement) };
 };
 
 /** The next thing to ask after some doses were saved. `asked` holds the reminders that have had their question. */

@@ -6,7 +6,7 @@ import { fixedOccurrences, intervalOccurrences, type Occurrence } from './occurr
 export interface ReminderFacts {
   reminder: Reminder;
   /** The child's latest dose of its medicine; or, if it names none, of any medicine, which then settles nothing. */
-  lastDose: Dose | undefined;
+  lastDose: Pick<Dose, 'medicineName' | 'givenAt'> | undefined;
   skipped: Set<string>;
   zoneChanges: ZoneChange[];
 }

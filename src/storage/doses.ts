@@ -49,3 +49,11 @@ export const lastDoseOfEach = (records: Records, childId: string): Dose[] =>
 
 export const dosesFromPreset = (records: Records, presetId: string): Dose[] =>
   doseTable.select(records, 'WHERE presetId = ?', [presetId]);
+
+/** When the history of one child, or of all, begins. */
+export const firstGivenAt = (records: Records, childId: string | null): number | null =>
+  records.execute(
+    `SELECT min((SELECT min(givenAt) FROM doses WHERE childId = children.id)) AS first
+     FROM children WHERE id = coalesce(?, id)`,
+    [childId],
+  )[0].first as number | null;

@@ -1,4 +1,3 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { DAY, FUTURE_ALLOWANCE } from '../constants/limits';
@@ -9,7 +8,16 @@ import { parseClock, parseWall, wallAt, wallMidnight } from './wallTime';
 const DATE = 'EEE d MMM yyyy';
 const NEAR_DAYS: Partial<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-const wallText = (wall: number, pattern: string): string => format(new UTCDateMini(wall), pattern);
+/** date-fns formats in the engine's own zone, so it is given a noon, or a time on a fixed day: no zone skips those. */
+const dateText = (wall: number, pattern: string): string => {
+  const utc = new Date(wall);
+  return format(new Date(utc.getUTCFullYear(), utc.getUTCMonth(), utc.getUTCDate(), 12), pattern);
+};
+
+const clockText = (wall: number, clock24h: boolean): string => {
+  const utc = new Date(wall);
+  return format(new Date(2001, 0, 10, utc.getUTCHours(), utc.getUTCMinutes()), clock24h ? 'HH:mm' : 'h:mm a');
+};
 
 const twoDigits = (value: number): string => String(Math.floor(value)).padStart(2, '0');
 
@@ -47,17 +55,16 @@ export interface TimeText {
 }
 
 export const createTimeText = ({ now, zone }: Moment, clock24h: boolean): TimeText => {
-  const CLOCK = clock24h ? 'HH:mm' : 'h:mm a';
-  const text = (at: number, pattern: string): string => wallText(wallAt(at, zone), pattern);
+  const text = (at: number, pattern: string): string => dateText(wallAt(at, zone), pattern);
   const daysBetween = (from: number, to: number): number =>
     (wallMidnight(wallAt(to, zone)) - wallMidnight(wallAt(from, zone))) / DAY;
   const yearOf = (at: number): number => new Date(wallAt(at, zone)).getUTCFullYear();
   const dayPattern = (at: number): string => (yearOf(at) === yearOf(now) ? 'EEE d MMM' : DATE);
 
   const time: TimeText = {
-    clock: at => text(at, CLOCK),
-    weekdayClock: at => text(at, `EEE ${CLOCK}`),
-    dateClock: at => text(at, `${dayPattern(at)} ${CLOCK}`),
+    clock: at => clockText(wallAt(at, zone), clock24h),
+    weekdayClock: at => `${text(at, 'EEE')} ${time.clock(at)}`,
+    dateClock: at => `${text(at, dayPattern(at))} ${time.clock(at)}`,
     date: at => text(at, DATE),
     day: at => NEAR_DAYS[daysBetween(now, at)] ?? text(at, dayPattern(at)),
     seenFrom: (at, readAt) => (Math.abs(daysBetween(readAt, at)) < 7 ? time.weekdayClock(at) : time.dateClock(at)),
@@ -70,8 +77,8 @@ export const createTimeText = ({ now, zone }: Moment, clock24h: boolean): TimeTe
       const days = Math.floor(minutes / (24 * 60));
       return `${days < 2 ? durationText(minutes) : counted(days, 'day')} ago`;
     },
-    dailyTime: clock => wallText(parseClock(clock), CLOCK),
-    calendarDate: date => wallText(parseWall(date), DATE),
+    dailyTime: clock => clockText(parseClock(clock), clock24h),
+    calendarDate: date => dateText(parseWall(date), DATE),
   };
   return time;
 };

@@ -32,3 +32,6 @@ export const latestInstantAt = (wall: number, zone: Zone, limit: number): number
   const [first, second] = instantsAt(wall, zone);
   return second <= limit ? second : first;
 };
+
+/** The zone that the JavaScript engine is in. */
+export const localZone: Zone = instant => 0 - new Date(instant).getTimezoneOffset();

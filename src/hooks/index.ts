@@ -1,0 +1,10 @@
+export { SAVE_FAILED, useActions } from './useActions';
+export { DialogProvider, useDialog, type Ask } from './useDialog';
+export { useForm, type Editor, type Form } from './useForm';
+export { LookProvider, themedStyles, useLook } from './useLook';
+export { NoticeProvider, useNotice } from './useNotice';
+export { useRecords, useRecordsOnce } from './useRecords';
+export { ServicesProvider, useServices } from './useServices';
+export { SettingsProvider, useSettings, useTimeText } from './useSettings';
+export { useSignal } from './useSignal';
+export { TapGuardProvider } from './useTapGuard';

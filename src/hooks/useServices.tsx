@@ -1,0 +1,30 @@
+import React, { useEffect, type PropsWithChildren } from 'react';
+import { AppState } from 'react-native';
+import { SECOND } from '../constants/limits';
+import type { Services } from '../services';
+import { requiredContext } from './requiredContext';
+
+/** Doses are not given on the minute, so a tick a minute would leave "ago" and Overdue up to a minute behind. */
+const TICK = 15 * SECOND;
+
+const [ServicesContext, useServices] = requiredContext<Services>('ServicesProvider');
+export { useServices };
+
+export const ServicesProvider: React.FC<PropsWithChildren<{ services: Services }>> = ({ services, children }) => {
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const stopWatching = services.pulse.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(services.tick, TICK);
+    });
+    const appState = AppState.addEventListener('change', state => state === 'active' && services.resume());
+    services.resume();
+    return () => {
+      stopWatching();
+      clearTimeout(timer);
+      appState.remove();
+    };
+  }, [services]);
+
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+};

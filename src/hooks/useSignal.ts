@@ -1,0 +1,4 @@
+import { useSyncExternalStore } from 'react';
+import type { Signal } from '../utils/signal';
+
+export const useSignal = <Value>(signal: Signal<Value>): Value => useSyncExternalStore(signal.subscribe, signal.get);
