@@ -1,0 +1,44 @@
+import React from 'react';
+import { ActionButton, DateTimeField, FormScreen, TextField } from '../../components';
+import type { RouteProps } from '../../navigation';
+import ColorChoice from './ColorChoice';
+import { useChildForm } from './useChildForm';
+
+const ChildFormScreen: React.FC<RouteProps<'ChildForm'>> = props => {
+  const { form, editing, save, remove } = useChildForm(props);
+  const { draft, errors, set } = form;
+  return (
+    <FormScreen title={editing ? 'Edit child' : 'Add child'} form={form} onSave={save}>
+      <TextField
+        label="Name"
+        autoFocus={!editing}
+        autoCapitalize="words"
+        value={draft.name}
+        error={errors.name}
+        onChangeText={name => set({ name })}
+      />
+      <DateTimeField
+        mode="date"
+        label="Birth date"
+        optional
+        value={draft.birthDate}
+        error={errors.birthDate}
+        onChange={birthDate => set({ birthDate })}
+        onRemove={draft.birthDate ? () => set({ birthDate: '' }) : undefined}
+      />
+      <ColorChoice value={draft.color} onChange={color => set({ color })} />
+      <TextField
+        label="Notes"
+        optional
+        multiline
+        placeholder="Anything a caregiver should know"
+        value={draft.notes}
+        error={errors.notes}
+        onChangeText={notes => set({ notes })}
+      />
+      {editing && <ActionButton kind="dangerPlain" icon="trash-can-outline" label="Delete child" onPress={remove} />}
+    </FormScreen>
+  );
+};
+
+export default ChildFormScreen;

@@ -1,0 +1,13 @@
+import React from 'react';
+import { ScrollView } from 'react-native';
+import { Disclaimer, layout, Screen } from '../../components';
+
+const DisclaimerScreen: React.FC = () => (
+  <Screen title="Disclaimer">
+    <ScrollView tabIndex={0} contentContainerStyle={layout.page}>
+      <Disclaimer />
+    </ScrollView>
+  </Screen>
+);
+
+export default DisclaimerScreen;
