@@ -19,7 +19,7 @@ const AMOUNT_FIRST = /^(?:gave (?:her |him |them )?)?([\d.,/]+) ?([a-z]+) (?:of 
 const SHORT_UNIT = /^[\p{L}\p{M}]+(?:[ -][\p{L}\p{M}]+)?$/u;
 
 /** Ends of a name that may really be the start of the amount: "2 x", "5 or", "2,", "250 mg per". */
-const RUNS_INTO_AMOUNT = /\d ?(?:[.,x×*/–-]|to|or|and)$|\d \+$|\d ?\p{L}+ ?(?:\/| per| in| x)$/iu;
+const RUNS_INTO_AMOUNT = /(?:^| )[\d.,]+ ?(?:[.,x×*/–-]|to|or|and)$|\d \+$|\d ?\p{L}+ ?(?:\/| per| in| x)$/iu;
 /** A name that holds a whole other dose: "ibuprofen 5ml and paracetamol". */
 const HOLDS_A_DOSE = /(?:^| )[\d.,]+ ?(?:\p{L}+(?:[,;]| and| then| plus| [&+])|ml) \p{L}/iu;
 

@@ -31,7 +31,7 @@ const DATE = `(?:${WEEKDAY})?(\\d{1,2}) (${MONTHS.join('|')})[a-z]{0,6}\\.?,? (\
 const CLOCK = '(\\d{1,2})(?:[:.h](\\d\\d)(?::\\d\\d)?)?(?!\\d)(?: ?([ap])\\.?m\\b\\.?)?';
 const OFFSET = '(?:utc|gmt) ?([+−–-])(\\d\\d):(\\d\\d)';
 
-const HEADER = new RegExp(`as of ${DATE},? ${CLOCK} \\(${OFFSET}\\)(?!.*as of )`, 'i');
+const HEADER = new RegExp(`as of ${DATE},? ${CLOCK} \\(${OFFSET}\\)(?=(?:, part \\d+ of \\d+)?[.*"”]?$)`, 'i');
 const DATE_LINE = new RegExp(`^${DATE}:?$`, 'i');
 const DOSE_LINE = new RegExp(`^(?:${WEEKDAY}|(today|yesterday),? )?(?:at )?${CLOCK} ?(?:--|[‐-―−:,-])? ?(.*)$`, 'i');
 const OFFSET_MARK = new RegExp(` ?\\[${OFFSET}\\]["”]?$`, 'i');
@@ -74,11 +74,11 @@ const readClock = ([hours, minutes = '0', half]: string[]): number => {
   return (half ? (hour % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : hour) * HOUR + Number(minutes) * MINUTE;
 };
 
-const readHeader = (text: string): Line => {
+const readHeader = (text: string): Line | undefined => {
   const tail = text.slice(-LONGEST_DOSE_LINE);
   const match = HEADER.exec(tail);
   if (!match) {
-    return { kind: 'brokenHeader' };
+    return undefined;
   }
   const offset = readOffset(match.slice(8));
   const asOf = readDate(match.slice(1)) + readClock(match.slice(5)) - offset * MINUTE;
@@ -101,6 +101,8 @@ const readDose = (text: string): Line | undefined => {
   return { kind: 'dose', time, words };
 };
 
+export const looksLikeDose = (text: string): boolean => QUANTITY.test(text) || TIME_THEN_DASH.test(text);
+
 export const classifyLine = (text: string): Line => {
   const [label] = /^(?:note|child|overdue|next) ?: ?|^upcoming reminders/i.exec(text) ?? [];
   if (label) {
@@ -108,22 +110,25 @@ export const classifyLine = (text: string): Line => {
     if (/^note/i.test(label)) {
       return { kind: 'note', note: rest };
     }
-    return /^child/i.test(label) ? { kind: 'child', name: rest } : { kind: 'reminders' };
+    if (/^child/i.test(label)) {
+      return TIME_THEN_DASH.test(rest) ? { kind: 'doseLike' } : { kind: 'child', name: rest };
+    }
+    return { kind: 'reminders' };
   }
   const short = text.length <= LONGEST_DOSE_LINE;
-  const dose = short && readDose(text);
-  if (dose) {
-    return dose;
-  }
-  if (/medicine log for /i.test(text) && /as of /i.test(text)) {
-    return readHeader(text);
+  const line = readHeader(text) ?? (short && readDose(text));
+  if (line) {
+    return line;
   }
   const date = short && DATE_LINE.exec(text);
   if (date) {
     return { kind: 'date', midnight: readDate(date.slice(1)) };
   }
-  if (QUANTITY.test(text) || TIME_THEN_DASH.test(text)) {
+  if (looksLikeDose(text)) {
     return { kind: 'doseLike' };
+  }
+  if (/medicine log for /i.test(text) && /as of /i.test(text)) {
+    return { kind: 'brokenHeader' };
   }
   return DATE_LIKE.test(text) ? { kind: 'date', midnight: NaN } : { kind: 'prose' };
 };

@@ -6,7 +6,7 @@ import { createTally } from '../utils/lists';
 import { nameKey, withThousands } from '../utils/text';
 import { dateLine, type Dating, type Surroundings } from './dating';
 import { readDoseWords } from './doseWords';
-import { classifyLine, tidyLine, type Line } from './lines';
+import { classifyLine, looksLikeDose, tidyLine, type Line } from './lines';
 
 interface Place {
   line: number;
@@ -51,12 +51,13 @@ const findDoses = (pasted: string, moment: Moment): { found: FoundDose[]; proble
   let child: NamedChild | undefined;
   let noted: { note: string } | undefined;
 
-  const takeDose = (place: Place, { time, words }: Extract<Line, { kind: 'dose' }>): DoseDraft | undefined => {
+  /** Returns what a note below the line belongs to. */
+  const takeDose = (place: Place, { time, words }: Extract<Line, { kind: 'dose' }>): { note: string } => {
     const dating = dateLine(time, around, moment);
     const dose = readDoseWords(words);
     if (!dating.value || !dose.value) {
       problems.push({ ...place, cause: String(dating.error ?? dose.error) });
-      return undefined;
+      return { note: '' };
     }
     const { at, offset, typed } = dating.value;
     const draft: DoseDraft = { ...dose.value, unit: 'other', unitCustom: dose.value.unit, givenAt: at, note: '' };
@@ -99,6 +100,9 @@ const findDoses = (pasted: string, moment: Moment): { found: FoundDose[]; proble
         around = { summary, zoneLost };
         break;
       case 'note':
+        if (!above && looksLikeDose(line.note)) {
+          problems.push({ ...place, cause: NO_TIME });
+        }
         noted = above && Object.assign(above, { note: `${above.note} ${line.note}` });
         break;
       case 'dose':
