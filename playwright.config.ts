@@ -19,5 +19,5 @@ export default defineConfig({
     viewport: { width: 900, height: 900 },
     actionTimeout: 30_000,
   },
-  webServer: { command: `npm run dev -- --port ${PORT} --strictPort`, port: PORT },
+  webServer: { command: `npm run dev -- --port ${PORT} --strictPort --mode test`, port: PORT },
 });

@@ -6,6 +6,8 @@ const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
 export default defineConfig(({ mode }) => ({
   plugins: [react()],
+  // Two servers cannot share a cache, and the tests' server may run beside the preview.
+  cacheDir: `../node_modules/.vite/${mode}`,
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },

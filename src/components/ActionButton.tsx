@@ -13,7 +13,7 @@ const KINDS: Record<ButtonKind | 'disabled', { tone: keyof Colors; fill?: keyof 
   tonal: { tone: 'text', fill: 'raised' },
   plain: { tone: 'accent' },
   danger: { tone: 'onFill', fill: 'dangerFill' },
-  dangerPlain: { tone: 'danger' },
+  dangerPlain: { tone: 'danger', fill: 'card' },
   disabled: { tone: 'hint', fill: 'raised' },
 };
 
@@ -60,7 +60,7 @@ const ActionButton: React.FC<Props> = ({ label, about, onPress, kind = 'primary'
 };
 
 const styles = StyleSheet.create({
-  button: { borderRadius: RADIUS.input, maxWidth: '100%' },
+  button: { borderRadius: RADIUS.input, maxWidth: '100%', backgroundColor: 'transparent' },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

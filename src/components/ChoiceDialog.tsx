@@ -33,7 +33,7 @@ const ChoiceDialog: React.FC<Props> = ({ request, onClose }) => {
   return (
     <Dialog visible onDismiss={() => onClose(undefined)} style={styles.dialog}>
       <View role="dialog" aria-modal aria-label={title} style={styles.frame}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           <AppText role="heading" size="heading">
             {title}
           </AppText>
@@ -48,17 +48,12 @@ const ChoiceDialog: React.FC<Props> = ({ request, onClose }) => {
           ))}
           {checkbox && <ToggleRow role="checkbox" {...checkbox} value={ticked} onChange={setTicked} />}
           {error && <ErrorText message={error} />}
-          <View style={styles.choices}>
-            {choices.map(({ label, kind, value, tickedValue }) => (
-              <ActionButton
-                key={label}
-                label={label}
-                kind={kind}
-                onPress={() => onClose(ticked ? tickedValue : value)}
-              />
-            ))}
-          </View>
         </ScrollView>
+        <View style={styles.choices}>
+          {choices.map(({ label, kind, value, tickedValue }) => (
+            <ActionButton key={label} label={label} kind={kind} onPress={() => onClose(ticked ? tickedValue : value)} />
+          ))}
+        </View>
       </View>
     </Dialog>
   );
@@ -67,8 +62,8 @@ const ChoiceDialog: React.FC<Props> = ({ request, onClose }) => {
 const styles = StyleSheet.create({
   dialog: { maxHeight: '85%', marginHorizontal: SPACE.gutter, borderRadius: RADIUS.sheet },
   frame: { flexShrink: 1, marginTop: 0 },
-  content: { gap: SPACE.gap, padding: SPACE.gutter },
-  choices: { gap: SPACE.tight, marginTop: SPACE.tight },
+  content: { gap: SPACE.gap, padding: SPACE.gutter, paddingBottom: SPACE.tight },
+  choices: { gap: SPACE.tight, padding: SPACE.gutter, paddingTop: SPACE.gap },
 });
 
 export default ChoiceDialog;

@@ -41,14 +41,13 @@ const MedicineField: React.FC<Props> = ({ childId, value, error, optional, onCha
     <>
       <Chips
         shortcuts={presets.map(preset => ({
-          key: preset.id,
           label: chipLabel(preset),
           onPress: () => onPreset(preset),
         }))}
       />
       <View style={layout.stack}>
         <TextField label="Medicine name" optional={optional} value={value} error={error} onChangeText={onChange} />
-        <Chips shortcuts={suggested.map(name => ({ key: name, label: name, onPress: () => onChange(name) }))} />
+        <Chips shortcuts={suggested.map(name => ({ label: name, onPress: () => onChange(name) }))} />
       </View>
     </>
   );

@@ -4,7 +4,6 @@ import type { QuantityDraft } from '../doses/doseForm';
 import { UNITS } from '../doses/units';
 import type { FieldErrors } from '../utils/checks';
 import AppText from './AppText';
-import ErrorText from './ErrorText';
 import { layout } from './layout';
 import SelectField from './SelectField';
 import TextField from './TextField';
@@ -30,7 +29,7 @@ const QuantityFields: React.FC<Props> = ({ amountLabel, optional, origin, draft,
           placeholder={optional ? 'Optional' : undefined}
           inputMode="decimal"
           value={draft.amount}
-          invalid={Boolean(errors.amount)}
+          error={errors.amount}
           onChangeText={amount => onChange({ amount })}
           style={layout.grow}
         />
@@ -42,7 +41,6 @@ const QuantityFields: React.FC<Props> = ({ amountLabel, optional, origin, draft,
           style={layout.grow}
         />
       </View>
-      {errors.amount && <ErrorText message={errors.amount} />}
       {origin && (
         <AppText size="small" tone="secondary">
           {origin}

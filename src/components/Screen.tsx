@@ -38,8 +38,8 @@ const Screen: React.FC<PropsWithChildren<ScreenProps>> = props => {
           <IconAction icon="arrow-left" label="Back" onPress={() => navigation.isFocused() && navigation.goBack()} />
           <View style={styles.titles}>
             <View style={styles.name}>
-              {titleColor && <ColorDot color={titleColor} size={14} />}
-              <AppText role="heading" size="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              {titleColor && <ColorDot color={titleColor} />}
+              <AppText role="heading" size="heading" numberOfLines={3}>
                 {title}
               </AppText>
             </View>

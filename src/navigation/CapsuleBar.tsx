@@ -3,7 +3,7 @@ import React, { useContext, useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { AppText, Icon, type IconName } from '../components';
-import { SPACE } from '../constants/theme';
+import { RADIUS, SPACE } from '../constants/theme';
 import { themedStyles, useLook } from '../hooks';
 
 const ICONS: Record<string, IconName> = { Children: 'teddy-bear', Presets: 'pill', Settings: 'cog-outline' };
@@ -56,7 +56,7 @@ const CapsuleBar: React.FC<BottomTabBarProps> = ({ state, navigation, insets }) 
                     size="caption"
                     strong={selected}
                     tone={selected ? 'text' : 'secondary'}
-                    maxFontSizeMultiplier={1.6}
+                    maxFontSizeMultiplier={2}
                     numberOfLines={1}
                   >
                     {name}
@@ -72,8 +72,10 @@ const CapsuleBar: React.FC<BottomTabBarProps> = ({ state, navigation, insets }) 
 };
 
 const useStyles = themedStyles(colors => ({
-  dock: { position: 'absolute', bottom: 0, paddingHorizontal: SPACE.card, pointerEvents: 'box-none' },
+  dock: { position: 'absolute', bottom: 0, alignItems: 'center', pointerEvents: 'box-none' },
   capsule: {
+    width: '92%',
+    minWidth: 312,
     padding: SPACE.hair,
     borderRadius: 999,
     borderWidth: 1,
@@ -82,7 +84,14 @@ const useStyles = themedStyles(colors => ({
     boxShadow: `0 4px 20px 6px ${colors.page}`,
   },
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 56, borderRadius: 999 },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 56,
+    borderRadius: RADIUS.card,
+    backgroundColor: 'transparent',
+  },
   highlight: { position: 'absolute', top: 0, bottom: 0, borderRadius: 999, backgroundColor: colors.raised },
 }));
 

@@ -39,7 +39,6 @@ const GivenAtField: React.FC<Props> = ({ value, error, onChange }) => {
       )}
       <Chips
         shortcuts={MINUTES_AGO.map(minutes => ({
-          key: String(minutes),
           label: minutes ? `${durationText(minutes)} ago` : 'Now',
           onPress: () => onChange({ givenAt: clock().now - minutes * MINUTE, timeIsNow: minutes === 0 }),
         }))}

@@ -16,7 +16,7 @@ const GivenByField: React.FC<Props> = ({ value, error, onChange }) => {
   return (
     <View style={layout.stack}>
       <TextField label="Given by" optional autoCapitalize="words" value={value} error={error} onChangeText={onChange} />
-      <Chips shortcuts={others.map(name => ({ key: name, label: name, onPress: () => onChange(name) }))} />
+      <Chips shortcuts={others.map(name => ({ label: name, onPress: () => onChange(name) }))} />
     </View>
   );
 };

@@ -31,7 +31,7 @@ const CustomRange: React.FC<Props> = ({ childId, bounds, backwards, onChange }) 
         error={backwards ? 'The range ends before it starts' : undefined}
         onChange={minute => onChange({ ...bounds, to: minute + MINUTE - 1 })}
       />
-      <Chips shortcuts={[{ key: 'all', label: 'All history', onPress: () => onChange({ from: first }) }]} />
+      <Chips shortcuts={[{ label: 'All history', onPress: () => onChange({ from: first }) }]} />
     </View>
   );
 };

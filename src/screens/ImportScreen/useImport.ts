@@ -41,7 +41,7 @@ export const useImport = ({ navigation }: RouteProps<'Import'>): Import => {
   const open = doses.filter(isUndecided);
   const question = open.some(dose => dose.owner.value === '')
     ? 'Choose whose doses these are'
-    : `Choose “Same dose” or “Separate dose” for ${counted(open.length, 'likely double')}`;
+    : `Decide on ${counted(open.length, 'likely double')} first`;
 
   return {
     form,
