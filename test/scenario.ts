@@ -31,7 +31,11 @@ export const daily = (times = ['08:00', '14:00', '20:00'], endDate: string | nul
   label: null,
 });
 
-export const TABLES = ['children', 'presets', 'doses', 'reminders', 'skips', 'settings'];
+/** Every row that a parent's actions can change. */
+export const dump = ({ execute }: Pick<Records, 'execute'>) =>
+  ['children', 'presets', 'doses', 'reminders', 'skips', 'settings'].map(table =>
+    execute(`SELECT * FROM ${table} ORDER BY id`),
+  );
 
 /**
  * A phone with Mia and Leo on it, driven through the real actions. Times are local, as `HH:mm` on Tue 12 Jan 2027 or
@@ -59,12 +63,11 @@ export const scenario = (start = '06:00', zone = 'Europe/Berlin', options = {}) 
     const { result, reversal, undo } = await act(action);
     const asked = new Set<string>();
     const question = () => read(records => nextQuestion(records, result.followUps, asked));
-    const answer = async (agreed: boolean) => {
-      const current = question()!;
+    const answer = async (agreed: boolean, current = question()!) => {
       asked.add(current.standing.reminder.id);
       reversal.push(...(await act(tx => answerQuestion(tx, current, agreed))).reversal);
     };
-    return { ...result, question, answer, undo };
+    return { ...result, question, answer, undo, dismiss: () => asked.add(question()!.standing.reminder.id) };
   };
 
   const child = (name: string, notes: string | null = null) =>
@@ -83,6 +86,7 @@ export const scenario = (start = '06:00', zone = 'Europe/Berlin', options = {}) 
     const entry = { medicineName, amount, unit, unitCustom, givenBy, note, givenAt: dose.givenAt! };
     return { childId: mia, ...dose, entry };
   };
+  const save = (dose: DoseOptions) => withQuestions(tx => logDose(tx, submission(dose)));
   const standings = (childId = mia) => read(records => openStandings(records, childId));
   const review = (text: string, answers = {}) =>
     read(records => reviewDoses(records, readSummary(text, records).value!.doses, new Map(Object.entries(answers))));
@@ -99,11 +103,12 @@ export const scenario = (start = '06:00', zone = 'Europe/Berlin', options = {}) 
     child,
     standings,
     review,
+    save,
     goTo: (time: string) => phone.advanceTo(at(time)),
     /** Logs a dose, first moving the clock on to its time if that is later. */
     log: async (time: string, dose: DoseOptions = {}) => {
       await phone.advanceTo(Math.max(phone.now, at(time)));
-      return withQuestions(tx => logDose(tx, submission({ givenAt: at(time), ...dose })));
+      return save({ givenAt: at(time), ...dose });
     },
     edit: (doseId: string, changes: DoseOptions) =>
       withQuestions(tx => editDose(tx, doseId, submission({ ...doseTable.get(tx, doseId), ...changes }))),
@@ -121,6 +126,6 @@ export const scenario = (start = '06:00', zone = 'Europe/Berlin', options = {}) 
         writeSummary(records, { childId: mia, range: 'h48', withReminders: true, withNotes: true, ...changes }),
       ),
     add: (text: string, answers = {}) => withQuestions(tx => addReviewed(tx, review(text, answers))),
-    dump: () => TABLES.map(table => phone.driver.execute(`SELECT * FROM ${table} ORDER BY id`)),
+    dump: () => dump(phone.driver),
   };
 };

@@ -9,6 +9,8 @@ import { oneLine } from '../../src/utils/text';
 import { scenario } from '../../test/scenario';
 import { SEED, sized } from '../../test/soak';
 
+jest.setTimeout(sized(120_000, 3_600_000));
+
 const ZONES = ['Europe/Berlin', 'America/Chicago', 'Asia/Kathmandu', 'Australia/Lord_Howe', 'Pacific/Kiritimati'];
 const MORNINGS_AFTER_A_CLOCK_CHANGE = [
   '2027-03-28T04:00Z',

@@ -113,7 +113,7 @@ describe('fixed times', () => {
 
   test('with no medicine, only a skip or a dose logged from the reminder settles it', async () => {
     const s = scenario();
-    await s.remind({ ...daily(), label: 'Morning' }, null);
+    await s.remind({ ...daily(['08:00'], '2027-01-12'), label: 'Morning' }, null);
     await s.goTo('08:05');
     const other = await s.log('08:05');
     expect([s.overdue(), other.question().kind]).toEqual([['Tue 08:00'], 'skip']);

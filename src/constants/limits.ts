@@ -34,3 +34,4 @@ export const SUMMARY_PART_LENGTH = 50_000;
 export const LONGEST_PASTE = 200_000;
 export const LIKELY_DOUBLE_WINDOW = 30 * MINUTE;
 export const RECENT = 48 * HOUR;
+export const HISTORY_PAGE = 50;

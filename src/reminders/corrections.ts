@@ -21,6 +21,14 @@ export const reopenSettledBy = (tx: Transaction, { childId, medicineKey }: Dose)
   remindersDoneAfter(tx, childId, medicineKey, lastGivenAt).forEach(reminder => reopen(tx, reminder));
 };
 
+const withdrawSkip = (tx: Transaction, skip: Skip): void => {
+  const reminder = reminderTable.get(tx, skip.reminderId);
+  skipTable.remove(tx, skip.id);
+  if (reminder.state === 'done') {
+    reopen(tx, reminder);
+  }
+};
+
 /**
  * Brings back what a dose replaced. If a later dose has since replaced this dose's own reminder, that later dose
  * inherits the replacement instead, or the child would have two intervals running.
@@ -56,7 +64,7 @@ const releaseFromOtherDoses = (tx: Transaction, reminder: Reminder): void => {
   }
   skipsOf(tx, reminder.id)
     .filter(skip => skip.doseId !== null)
-    .forEach(skip => skipTable.remove(tx, skip.id));
+    .forEach(skip => withdrawSkip(tx, skip));
 };
 
 /** Carries an edit of a dose over to the reminders that it anchors, replaced or skipped. */
@@ -79,7 +87,7 @@ export const carryCorrection = (tx: Transaction, before: Dose, after: Dose): voi
   if (reassigned || givenAt !== before.givenAt) {
     skipsCausedBy(tx, id)
       .filter(skip => !stillStandsFor(tx, after, skip))
-      .forEach(skip => skipTable.remove(tx, skip.id));
+      .forEach(skip => withdrawSkip(tx, skip));
   }
 };
 
@@ -91,7 +99,7 @@ export const detachDose = (tx: Transaction, doseId: string, withReminder: boolea
   const removed = withReminder && { state: 'cancelled' as const, replacedByDoseId: null };
   remindersAnchoredTo(tx, doseId).forEach(own => reminderTable.update(tx, own.id, { anchorDoseId: null, ...removed }));
   remindersReplacedBy(tx, doseId).forEach(old => reminderTable.update(tx, old.id, { replacedByDoseId: null }));
-  skipsCausedBy(tx, doseId).forEach(skip => skipTable.remove(tx, skip.id));
+  skipsCausedBy(tx, doseId).forEach(skip => withdrawSkip(tx, skip));
 };
 
 export interface OwnReminder {

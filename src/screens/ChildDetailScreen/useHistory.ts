@@ -1,10 +1,9 @@
 import { useMemo, useState } from 'react';
+import { HISTORY_PAGE } from '../../constants/limits';
 import { RANGES } from '../../constants/ranges';
 import { useServices, useSignal } from '../../hooks';
 import { dosesOf } from '../../storage/doses';
 import type { Dose, HistoryRange } from '../../types';
-
-const PAGE = 50;
 
 interface Pages {
   /** The child and range they are for. */
@@ -24,7 +23,7 @@ export const useHistory = (childId: string, range: HistoryRange): { doses: Dose[
   const subject = `${childId} ${range}`;
   const from = device.clock().now - RANGES[range].span;
 
-  const wanted = kept?.subject === subject ? kept.wanted : PAGE;
+  const wanted = kept?.subject === subject ? kept.wanted : HISTORY_PAGE;
   let pages =
     kept?.subject === subject && kept.revision === revision
       ? kept
@@ -45,6 +44,6 @@ export const useHistory = (childId: string, range: HistoryRange): { doses: Dose[
   return {
     doses: useMemo(() => doses.slice(0, inRange), [doses, inRange]),
     loadMore: () =>
-      setPages(now => (now && now.doses.length === now.wanted ? { ...now, wanted: now.wanted + PAGE } : now)),
+      setPages(now => (now && now.doses.length === now.wanted ? { ...now, wanted: now.wanted + HISTORY_PAGE } : now)),
   };
 };
