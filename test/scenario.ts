@@ -55,7 +55,11 @@ export const scenario = (start = '06:00', zone = 'Europe/Berlin', options = {}) 
   const act = async <Result>(action: (tx: Transaction) => Result) => {
     const written = phone.services.store.write(action);
     await synced();
-    return { ...written, undo: () => (phone.services.store.undo(written.reversal), synced()) };
+    const undoWrite = () => {
+      phone.services.store.undo(written.reversal);
+      return synced();
+    };
+    return { ...written, undo: undoWrite };
   };
 
   /** An action that can raise questions. Its Undo covers the answers. */

@@ -22,17 +22,23 @@ const anyRun = fc.array(
   { maxLength: 2 * STEPS_PER_RUN, size: 'max' },
 );
 
-const take = async (world, { name, input }, failWrites) => {
+const runStep = async (world, { name, input }, failWrites) => {
   const { s, ref, count } = world;
-  const before = structuredClone(ref.log);
+  const logSnapshot = structuredClone(ref.log);
   s.phone.failWrites = failWrites && !EVENTS[name];
   try {
     if (name === 'undo') {
       await world.undo?.();
       world.undo = undefined;
     } else {
-      const undo = await (STEPS[name] ?? EVENTS[name])[2](world, input);
-      world.undo = undo && (() => undo().then(() => ((ref.log = before), count('undone'))));
+      const [, , applyStep] = STEPS[name] ?? EVENTS[name];
+      const undoInApp = await applyStep(world, input);
+      const undoInAppAndReference = async () => {
+        await undoInApp();
+        ref.log = logSnapshot;
+        count('undone');
+      };
+      world.undo = undoInApp ? undoInAppAndReference : undefined;
     }
   } catch (error) {
     if (!(failWrites && error.message === 'disk I/O error')) {
@@ -108,7 +114,7 @@ test(
         world.s.phone.notifier.state.subscribe(() => (mostPending = Math.max(mostPending, world.s.alerts().length)));
         await world.s.synced();
         for (const [step, failWrites] of run) {
-          await take(world, step, failWrites);
+          await runStep(world, step, failWrites);
           compare(world);
           expect(mostPending).toBeLessThanOrEqual(60);
           count('steps');

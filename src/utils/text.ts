@@ -1,6 +1,6 @@
 /** Control characters, halves of surrogate pairs, and the invisible marks that come along with pasted text. */
-// eslint-disable-next-line no-control-regex
 const INVISIBLE =
+  // eslint-disable-next-line no-control-regex
   /[\u0000-\u0008\u000e-\u001f\u007f-\u0084\u0086-\u009f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ud800-\udfff]/gu;
 
 export const cleanText = (text: string): string => text.replace(INVISIBLE, '').trim();
