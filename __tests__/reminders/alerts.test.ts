@@ -75,9 +75,12 @@ describe('the sync', () => {
 
   test('one failed alert does not stop the rest', async () => {
     const s = scenario();
-    await s.synced();
-    jest.spyOn(s.phone.notifier, 'schedule').mockImplementationOnce(() => {
-      throw new Error('refused');
+    const { schedule: scheduleAlert } = s.phone.notifier;
+    jest.spyOn(s.phone.notifier, 'schedule').mockImplementation((id, fireAt, ...rest) => {
+      if (fireAt === s.at('14:00')) {
+        throw new Error(`Injected failure for fireAt=${fireAt}`);
+      }
+      return scheduleAlert(id, fireAt, ...rest);
     });
     await s.log('08:00', { schedule: every(6, 3) });
     expect([s.pending(), health(s).failed]).toEqual([['Tue 20:00', 'Wed 02:00'], true]);
