@@ -5,6 +5,7 @@ module.exports = {
   projects: [
     {
       displayName: 'rules',
+      sandboxInjectedGlobals: ['Array', 'Date', 'JSON', 'Math', 'Number', 'Object', 'String', 'Symbol'],
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: [SCREENS_AND_ADAPTERS],
     },

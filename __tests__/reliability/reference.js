@@ -6,20 +6,47 @@ const { tzOffset } = require('@date-fns/tz');
 
 const MIN = 60_000;
 const DAY = 1440 * MIN;
-const found = new Map();
+const MAX_CACHE_SIZE = 20_000;
 
-/** Walks forward in quarter hours until the local clock reads the time, or jumps past it. */
-const localInstant = (zone, reading) => {
-  const key = zone + reading;
-  for (let at = reading - 900 * MIN, before; !found.has(key); at += 15 * MIN) {
-    const offset = tzOffset(zone, new Date(at)) * MIN;
-    if (at + offset >= reading) {
-      found.set(key, at + offset === reading ? at : reading - before);
+/** Caches the results of `pureFunction` by its JSON-encoded arguments. Time zone lookups dominate the run time. */
+const memoizeByArguments = pureFunction => {
+  const cache = new Map();
+  return (...args) => {
+    const key = JSON.stringify(args);
+    if (cache.size > MAX_CACHE_SIZE) {
+      cache.clear();
     }
-    before = offset;
-  }
-  return found.get(key);
+    if (!cache.has(key)) {
+      cache.set(key, pureFunction(...args));
+    }
+    return cache.get(key);
+  };
 };
+
+/** Returns the first instant at which `zone` shows `wallTime`, by linear search. A DST gap shifts it forward. */
+const findInstant = memoizeByArguments((zone, wallTime) => {
+  let previousOffset;
+  for (let instant = wallTime - 900 * MIN; ; instant += 15 * MIN) {
+    const offset = tzOffset(zone, new Date(instant)) * MIN;
+    if (instant + offset >= wallTime) {
+      return instant + offset === wallTime ? instant : wallTime - previousOffset;
+    }
+    previousOffset = offset;
+  }
+});
+
+/** Lists each of `times` (minutes after midnight) on the epoch days `firstDay` to `lastDay`, sorted by instant. */
+const listClockTimes = memoizeByArguments((times, zone, zoneChanges, firstDay, lastDay) => {
+  const clockTimes = [];
+  for (let day = firstDay; day <= lastDay; day++) {
+    for (const minutes of times) {
+      const slot = day * DAY + minutes * MIN;
+      const laterChange = zoneChanges.find(change => findInstant(change.zone, slot) <= change.seenAt);
+      clockTimes.push({ slot, at: findInstant(laterChange?.zone ?? zone, slot) });
+    }
+  }
+  return clockTimes.sort((a, b) => a.at - b.at || a.slot - b.slot);
+});
 
 class Reference {
   log = { doses: [], reminders: [] };
@@ -41,24 +68,15 @@ class Reference {
     return this.log.doses.filter(dose => dose.child === child && dose.medicine === medicine);
   }
 
-  clockTimes(reminder, from, to) {
-    const all = [];
-    for (let day = Math.floor(from / DAY); day <= to / DAY; day++) {
-      for (const minutes of reminder.times) {
-        const slot = day * DAY + minutes * MIN;
-        const left = this.moves.find(
-          move => move.seenAt > reminder.start && localInstant(move.zone, slot) <= move.seenAt,
-        );
-        all.push({ slot, day, at: localInstant(left?.zone ?? this.zone, slot) });
-      }
-    }
-    return all.sort((a, b) => a.at - b.at || a.slot - b.slot);
+  getClockTimes({ times, start }, from, to) {
+    const zoneChanges = this.moves.filter(change => change.seenAt > start);
+    return listClockTimes(times, this.zone, zoneChanges, Math.floor(from / DAY), Math.floor(to / DAY));
   }
 
   occurrences(reminder) {
     const { times, start, every, count, lastDay = Infinity } = reminder;
     const due = times
-      ? this.clockTimes(
+      ? this.getClockTimes(
           reminder,
           start - 2 * DAY,
           Math.min(lastDay * DAY, this.now + (66 + reminder.skips.length) * DAY),
@@ -114,7 +132,7 @@ class Reference {
 
   nearestSlot(reminder, dose) {
     const distance = time => Math.abs(time.at - dose.at);
-    return this.clockTimes(reminder, dose.at - 3 * DAY, dose.at + 3 * DAY).sort(
+    return this.getClockTimes(reminder, dose.at - 3 * DAY, dose.at + 3 * DAY).toSorted(
       (a, b) => distance(a) - distance(b) || b.at - a.at,
     )[0].slot;
   }
