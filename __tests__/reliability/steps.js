@@ -250,8 +250,10 @@ export const STEPS = {
       if (alert) {
         const reminder = ref.log.reminders.find(({ id }) => id === alert.payload.data.reminderId);
         await s.phone.notifier.press(alert, 'snooze');
-        if (!s.phone.failWrites && ref.overdue(reminder)) {
-          reminder.snooze = { slot: ref.overdue(reminder).slot, at: ref.now };
+        const overdue = ref.overdue(reminder);
+        // After the clock is set back, `alert` can belong to a later occurrence than `overdue`.
+        if (!s.phone.failWrites && overdue && alert.fireAt < overdue.next) {
+          reminder.snooze = { slot: overdue.slot, at: ref.now };
           count('snoozed');
         }
       }
