@@ -53,4 +53,4 @@ const MedicineField: React.FC<Props> = ({ childId, value, error, optional, onCha
   );
 };
 
-export default MedicineField;
+export default React.memo(MedicineField);

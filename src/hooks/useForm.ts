@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Written } from '../storage/store';
 import type { Moment } from '../types';
@@ -18,7 +18,8 @@ export interface FormState {
 export interface Form<Draft, Value> extends FormState {
   draft: Draft;
   errors: FieldErrors;
-  set: (changes: Partial<Draft>) => void;
+  /** Merges `changes` into `draft`. Its identity is stable, so it can be passed to memoized fields. */
+  updateDraft: (changes: Partial<Draft>) => void;
   /** Calls `save` if the draft is valid, and only once however often it is tapped. */
   submit: (save: (value: Value) => void | Promise<void>) => Promise<void>;
   /** Writes and leaves. If the write fails, the form stays as it is and says so. */
@@ -47,6 +48,7 @@ export const useForm = <Draft extends object, Value>(
   const [failures, setFailures] = useState(0);
   const busy = useRef(false);
   const committed = useRef(false);
+  const updateDraft = useCallback((changes: Partial<Draft>) => setDraft(current => ({ ...current, ...changes })), []);
 
   usePreventRemove(JSON.stringify(draft) !== JSON.stringify(start), async ({ data }) => {
     const leaving =
@@ -69,7 +71,7 @@ export const useForm = <Draft extends object, Value>(
     attempts,
     failures,
     errors: (attempts > 0 && check(draft, clock()).errors) || {},
-    set: changes => setDraft(current => ({ ...current, ...changes })),
+    updateDraft,
     submit: async save => {
       if (busy.current || committed.current) {
         return;

@@ -6,7 +6,7 @@ import { useChildForm } from './useChildForm';
 
 const ChildFormScreen: React.FC<RouteProps<'ChildForm'>> = props => {
   const { form, editing, save, remove } = useChildForm(props);
-  const { draft, errors, set } = form;
+  const { draft, errors, updateDraft } = form;
   return (
     <FormScreen title={editing ? 'Edit child' : 'Add child'} form={form} onSave={save}>
       <TextField
@@ -15,7 +15,7 @@ const ChildFormScreen: React.FC<RouteProps<'ChildForm'>> = props => {
         autoCapitalize="words"
         value={draft.name}
         error={errors.name}
-        onChangeText={name => set({ name })}
+        onChangeText={name => updateDraft({ name })}
       />
       <DateTimeField
         mode="date"
@@ -23,10 +23,10 @@ const ChildFormScreen: React.FC<RouteProps<'ChildForm'>> = props => {
         optional
         value={draft.birthDate}
         error={errors.birthDate}
-        onChange={birthDate => set({ birthDate })}
-        onRemove={draft.birthDate ? () => set({ birthDate: '' }) : undefined}
+        onChange={birthDate => updateDraft({ birthDate })}
+        onRemove={draft.birthDate ? () => updateDraft({ birthDate: '' }) : undefined}
       />
-      <ColorChoice value={draft.color} onChange={color => set({ color })} />
+      <ColorChoice value={draft.color} onChange={color => updateDraft({ color })} />
       <TextField
         label="Notes"
         optional
@@ -34,7 +34,7 @@ const ChildFormScreen: React.FC<RouteProps<'ChildForm'>> = props => {
         placeholder="Anything a caregiver should know"
         value={draft.notes}
         error={errors.notes}
-        onChangeText={notes => set({ notes })}
+        onChangeText={notes => updateDraft({ notes })}
       />
       {editing && <ActionButton kind="dangerPlain" icon="trash-can-outline" label="Delete child" onPress={remove} />}
     </FormScreen>

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useCallback } from 'react';
 import { View } from 'react-native';
 import {
   ActionButton,
@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { quantityDraft } from '../../doses/doseForm';
 import type { RouteProps } from '../../navigation';
+import type { Preset } from '../../types';
 import DoseFacts from './DoseFacts';
 import { amountOrigin, reminds } from './draft';
 import GivenAtField from './GivenAtField';
@@ -22,8 +23,14 @@ import { useDoseForm } from './useDoseForm';
 
 const DoseFormScreen: React.FC<RouteProps<'DoseForm'>> = props => {
   const { form, start, children, child, ownReminder, editing, save, remove } = useDoseForm(props);
-  const { draft, errors, set } = form;
+  const { draft, errors, updateDraft } = form;
   const remind = reminds(draft, start.prefill);
+  const setMedicineName = useCallback((medicineName: string) => updateDraft({ medicineName }), [updateDraft]);
+  const applyPreset = useCallback(
+    (preset: Preset) =>
+      updateDraft({ medicineName: preset.name, presetId: preset.id, ...quantityDraft(preset.defaultAmount, preset) }),
+    [updateDraft],
+  );
   return (
     <FormScreen
       title={editing ? 'Edit dose' : 'Log dose'}
@@ -38,47 +45,45 @@ const DoseFormScreen: React.FC<RouteProps<'DoseForm'>> = props => {
           label="Child"
           value={child.id}
           options={children.map(({ id, name }) => ({ value: id, label: name }))}
-          onChange={childId => set({ childId })}
+          onChange={childId => updateDraft({ childId })}
         />
       )}
       <MedicineField
         childId={child.id}
         value={draft.medicineName}
         error={errors.medicineName}
-        onChange={medicineName => set({ medicineName })}
-        onPreset={preset =>
-          set({ medicineName: preset.name, presetId: preset.id, ...quantityDraft(preset.defaultAmount, preset) })
-        }
+        onChange={setMedicineName}
+        onPreset={applyPreset}
       />
       <QuantityFields
         amountLabel="Amount"
         origin={amountOrigin(draft, start, child)}
         draft={draft}
         errors={errors}
-        onChange={set}
+        onChange={updateDraft}
       />
-      <GivenAtField value={draft.givenAt} error={errors.givenAt} onChange={set} />
-      <GivenByField value={draft.givenBy} error={errors.givenBy} onChange={givenBy => set({ givenBy })} />
+      <GivenAtField value={draft.givenAt} error={errors.givenAt} onChange={updateDraft} />
+      <GivenByField value={draft.givenBy} error={errors.givenBy} onChange={updateDraft} />
       <TextField
         label="Note"
         optional
         multiline
         value={draft.note}
         error={errors.note}
-        onChangeText={note => set({ note })}
+        onChangeText={note => updateDraft({ note })}
       />
       <View style={remind && styles.reminder}>
         {ownReminder ? (
           <IconLine icon="bell-outline">This dose has a reminder, which follows what you change here.</IconLine>
         ) : (
-          <ToggleRow label="Remind me for next dose" value={remind} onChange={on => set({ remind: on })} />
+          <ToggleRow label="Remind me for next dose" value={remind} onChange={on => updateDraft({ remind: on })} />
         )}
-        {remind && <ReminderFields draft={draft} errors={errors} onChange={set} />}
+        {remind && <ReminderFields draft={draft} errors={errors} onChange={updateDraft} />}
         <ToggleRow
           role="checkbox"
           label="Save as preset"
           value={draft.saveAsPreset}
-          onChange={saveAsPreset => set({ saveAsPreset })}
+          onChange={saveAsPreset => updateDraft({ saveAsPreset })}
         />
       </View>
       {editing && <ActionButton kind="dangerPlain" icon="trash-can-outline" label="Delete dose" onPress={remove} />}

@@ -47,4 +47,4 @@ const GivenAtField: React.FC<Props> = ({ value, error, onChange }) => {
   );
 };
 
-export default GivenAtField;
+export default React.memo(GivenAtField);

@@ -8,17 +8,25 @@ import { nameKey } from '../../utils/text';
 interface Props {
   value: string;
   error?: string;
-  onChange: (name: string) => void;
+  onChange: (changes: { givenBy: string }) => void;
 }
 
 const GivenByField: React.FC<Props> = ({ value, error, onChange }) => {
-  const others = useRecordsOnce(recentPeople).filter(name => nameKey(name) !== nameKey(value));
+  const suggestedNames = useRecordsOnce(recentPeople).filter(name => nameKey(name) !== nameKey(value));
+  const setGivenBy = (givenBy: string): void => onChange({ givenBy });
   return (
     <View style={layout.stack}>
-      <TextField label="Given by" optional autoCapitalize="words" value={value} error={error} onChangeText={onChange} />
-      <Chips shortcuts={others.map(name => ({ label: name, onPress: () => onChange(name) }))} />
+      <TextField
+        label="Given by"
+        optional
+        autoCapitalize="words"
+        value={value}
+        error={error}
+        onChangeText={setGivenBy}
+      />
+      <Chips shortcuts={suggestedNames.map(name => ({ label: name, onPress: () => setGivenBy(name) }))} />
     </View>
   );
 };
 
-export default GivenByField;
+export default React.memo(GivenByField);

@@ -57,7 +57,7 @@ const ImportScreen: React.FC<RouteProps<'Import'>> = props => {
               placeholder="Paste a summary from another phone"
               value={text}
               error={refusal}
-              onChangeText={pasted => form.set({ text: pasted })}
+              onChangeText={pasted => form.updateDraft({ text: pasted })}
             />
             <IconLine icon="bell-off-outline">Only doses are added. Reminders are not brought in.</IconLine>
           </View>

@@ -5,7 +5,7 @@ import { usePresetForm } from './usePresetForm';
 
 const PresetFormScreen: React.FC<RouteProps<'PresetForm'>> = ({ route }) => {
   const { form, editing, save, remove } = usePresetForm(route.params.presetId);
-  const { draft, errors, set } = form;
+  const { draft, errors, updateDraft } = form;
   return (
     <FormScreen title={editing ? 'Edit preset' : 'Add preset'} form={form} onSave={save}>
       <TextField
@@ -13,16 +13,16 @@ const PresetFormScreen: React.FC<RouteProps<'PresetForm'>> = ({ route }) => {
         autoFocus={!editing}
         value={draft.name}
         error={errors.name}
-        onChangeText={name => set({ name })}
+        onChangeText={name => updateDraft({ name })}
       />
-      <QuantityFields amountLabel="Default amount" optional draft={draft} errors={errors} onChange={set} />
+      <QuantityFields amountLabel="Default amount" optional draft={draft} errors={errors} onChange={updateDraft} />
       <TextField
         label="Label note"
         optional
         placeholder="The strength on the bottle"
         value={draft.labelNote}
         error={errors.labelNote}
-        onChangeText={labelNote => set({ labelNote })}
+        onChangeText={labelNote => updateDraft({ labelNote })}
       />
       {editing && <ActionButton kind="dangerPlain" icon="trash-can-outline" label="Delete preset" onPress={remove} />}
     </FormScreen>

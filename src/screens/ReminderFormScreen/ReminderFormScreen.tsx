@@ -7,7 +7,7 @@ import { useReminderForm } from './useReminderForm';
 
 const ReminderFormScreen: React.FC<RouteProps<'ReminderForm'>> = props => {
   const { form, start, preview, editing, save, remove } = useReminderForm(props);
-  const { draft, errors, set } = form;
+  const { draft, errors, updateDraft } = form;
   return (
     <FormScreen
       title={editing ? 'Edit reminder' : 'Add reminder'}
@@ -16,13 +16,13 @@ const ReminderFormScreen: React.FC<RouteProps<'ReminderForm'>> = props => {
       facts={preview && <RingTimes preview={preview} editedId={start.edited?.id} />}
       onSave={save}
     >
-      <ReminderFields draft={draft} errors={errors} onChange={set}>
+      <ReminderFields draft={draft} errors={errors} onChange={updateDraft}>
         {draft.type === 'afterInterval' ? (
           <AnchorField
             start={start}
             value={draft.anchorDoseId}
             error={errors.anchorDoseId}
-            onChange={anchorDoseId => set({ anchorDoseId })}
+            onChange={anchorDoseId => updateDraft({ anchorDoseId })}
           />
         ) : (
           <MedicineField
@@ -30,8 +30,8 @@ const ReminderFormScreen: React.FC<RouteProps<'ReminderForm'>> = props => {
             childId={start.child.id}
             value={draft.medicineName}
             error={errors.medicineName}
-            onChange={medicineName => set({ medicineName, presetId: null })}
-            onPreset={preset => set({ medicineName: preset.name, presetId: preset.id })}
+            onChange={medicineName => updateDraft({ medicineName, presetId: null })}
+            onPreset={preset => updateDraft({ medicineName: preset.name, presetId: preset.id })}
           />
         )}
       </ReminderFields>
