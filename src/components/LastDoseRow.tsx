@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
+import { circumstancesOf } from '../doses/facts';
 import { doseText } from '../doses/units';
 import { useServices, useTimeText } from '../hooks';
-import { circumstancesOf } from '../doses/facts';
 import type { Child, Dose } from '../types';
 import ActionButton from './ActionButton';
 import AppText from './AppText';
@@ -17,8 +17,8 @@ const LastDoseRow: React.FC<{ child: Child; dose: Dose }> = ({ child, dose }) =>
     <View style={[layout.wrapToEnd, styles.row]}>
       <View accessible style={layout.grow}>
         <View style={styles.phrases}>
-          <AppText>{`${doseText(dose)} · `}</AppText>
-          <AppText strong>{time.elapsed(dose.givenAt)}</AppText>
+          <AppText>{`${doseText(dose)} `}</AppText>
+          <AppText strong>{`· ${time.elapsed(dose.givenAt)}`}</AppText>
         </View>
         <AppText size="small" tone="secondary">
           {[time.when(dose.givenAt), ...circumstancesOf(dose, zone)].join(', ')}
