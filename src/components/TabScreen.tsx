@@ -14,38 +14,48 @@ interface Props {
   add?: { label: string; onPress: () => void };
 }
 
-/** The frame of a tab. Its content scrolls clear of the floating tab bar and the "+". */
+/**
+ * Layout of a tab screen, padded so that its content scrolls clear of the floating tab bar. The `add` button is in the
+ * title row, because at the bottom right it would overlap the buttons on the cards.
+ */
 const TabScreen: React.FC<PropsWithChildren<Props>> = ({ title, add, children }) => {
   const { top, left, right } = useSafeAreaInsets();
-  const aboveBar = useBottomTabBarHeight() + SPACE.gap;
-  const clearance = aboveBar + (add ? SIZE.addButton : 0);
+  const bottomOffset = useBottomTabBarHeight() + SPACE.gap;
   return (
     <View style={[layout.fill, { marginTop: top, marginLeft: left, marginRight: right }]}>
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: clearance + SPACE.gap }]}>
-        <AppText role="heading" size="title" style={styles.title}>
-          {title}
-        </AppText>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottomOffset + SPACE.gap }]}>
+        <View style={styles.titleRow}>
+          <AppText role="heading" size="title">
+            {title}
+          </AppText>
+          {add && (
+            <FAB
+              icon="plus"
+              mode="flat"
+              customSize={SIZE.addButton}
+              accessibilityLabel={add.label}
+              onPress={() => add.onPress()}
+              style={styles.addButton}
+            />
+          )}
+        </View>
         {children}
       </ScrollView>
-      {add && (
-        <FAB
-          icon="plus"
-          mode="flat"
-          customSize={SIZE.addButton}
-          accessibilityLabel={add.label}
-          onPress={() => add.onPress()}
-          style={[styles.add, { bottom: aboveBar }]}
-        />
-      )}
-      <NoticeBar bottom={clearance} />
+      <NoticeBar bottom={bottomOffset} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACE.gap, paddingHorizontal: SPACE.gutter },
-  title: { marginTop: SPACE.card, marginBottom: SPACE.hair },
-  add: { position: 'absolute', right: SPACE.gutter, borderRadius: SIZE.addButton / 2 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: SIZE.addButton,
+    marginTop: SPACE.tight,
+  },
+  addButton: { borderRadius: SIZE.addButton / 2 },
 });
 
 export default TabScreen;

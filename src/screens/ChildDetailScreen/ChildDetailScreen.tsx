@@ -37,6 +37,8 @@ const ChildDetailScreen: React.FC<RouteProps<'ChildDetail'>> = ({ route, navigat
       }
     >
       <FlashList
+        // Resets the scroll offset when `childId` changes, as it does after a dose is moved to another child.
+        key={childId}
         data={doses}
         keyExtractor={dose => dose.id}
         renderItem={({ item, index }) => <HistoryRow dose={item} newer={doses[index - 1]} />}
