@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 export { expect };
 
-export const TUESDAY_0310 = new Date('2027-01-12T03:10:00+01:00');
+const TUESDAY_0310 = new Date('2027-01-12T03:10:00+01:00');
 
 /** The preview as a parent uses it: every control by its role and name. */
 export const drive = async page => {

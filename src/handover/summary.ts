@@ -13,7 +13,7 @@ import { listed, nameKey, oneLine } from '../utils/text';
 import { createTimeText, offsetText } from '../utils/timeText';
 import { writeDoseWords } from './doseWords';
 
-export const DISCLAIMER_LINE = "Record-keeping only. Follow the medicine label and your doctor's instructions.";
+const DISCLAIMER_LINE = "Record-keeping only. Follow the medicine label and your doctor's instructions.";
 const REMINDERS_HEADING = "\nUpcoming reminders (they alert only the sender's phone)";
 
 export interface SummaryOptions {
