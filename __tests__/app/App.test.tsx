@@ -40,22 +40,56 @@ const fillDose = async () => {
 
 beforeEach(() => jest.useFakeTimers());
 
-test("a dose goes from the form into SQLite, through iOS's sheets, and Undo is announced", async () => {
-  const s = await open();
-  await fillDose();
-  await press('Unit: mL');
-  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'mg');
-  await press('Cancel');
-  await press('Unit: mL');
-  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'tablet');
-  await press('Done');
-  await press('Given at: Today 09:00');
-  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date(s.at('05:40')));
-  await press('Done');
-  await press('Save for Mia');
-  expect(s.doses()).toMatchObject([{ amount: 2.5, unit: 'tablet', givenAt: s.at('05:40') }]);
-  expect(screen.getByText('3 h 20 min ago')).toBeOnTheScreen();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Dose saved for Mia. Undo is available.');
+describe('the Dose form on iOS', () => {
+  test('stores the typed values in SQLite', async () => {
+    const app = await open();
+    await fillDose();
+    await press('Save for Mia');
+    expect(app.doses()).toMatchObject([{ medicineName: 'Ibuprofen', amount: 2.5, unit: 'mL' }]);
+  });
+
+  test.each([
+    ['Done', 'tablet'],
+    ['Cancel', 'mL'],
+  ])('closing the unit sheet with %s stores the unit %s', async (buttonName, expectedUnit) => {
+    const app = await open();
+    await fillDose();
+    await press('Unit: mL');
+    fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'tablet');
+    await press(buttonName);
+    await press('Save for Mia');
+    expect(app.doses()).toMatchObject([{ unit: expectedUnit }]);
+  });
+
+  test('uses the time selected in the date sheet', async () => {
+    const app = await open();
+    await fillDose();
+    await press('Given at: Today 09:00');
+    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date(app.at('05:40')));
+    await press('Done');
+    await press('Save for Mia');
+    expect(app.doses()).toMatchObject([{ givenAt: app.at('05:40') }]);
+    expect(screen.getByText('· 3 h 20 min ago')).toBeOnTheScreen();
+  });
+
+  test('announces Undo after Save', async () => {
+    await open();
+    await fillDose();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await press('Save for Mia');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Dose saved for Mia. Undo is available.',
+    );
+  });
+});
+
+test('mounting the app reschedules alarms that the phone has lost', async () => {
+  const app = scenario();
+  await app.log('08:00', { schedule: every(6) });
+  app.phone.notifier.loseAlarms();
+  await show(app.phone);
+  await act(() => app.goTo('14:00'));
+  expect(app.delivered()).toHaveLength(1);
 });
 
 test("on Android the date's picker is followed by the time's", async () => {
