@@ -1,5 +1,5 @@
 import { presetFromDose } from '../presets/actions';
-import { closeFinished, recordSkip } from '../reminders/actions';
+import { closeFinishedReminders, recordSkip } from '../reminders/actions';
 import { carryCorrection, detachDose, reopenSettledBy } from '../reminders/corrections';
 import { isNewest, rivalIntervals, type FollowUp } from '../reminders/questions';
 import { reminderWithDose, type Schedule } from '../reminders/schedule';
@@ -68,7 +68,7 @@ export const logDose = (tx: Transaction, submission: DoseSubmission): SavedDose 
     recordSkip(tx, answered.id, answers.occurrence, dose.id);
   }
   const followUp = addFormReminder(tx, dose, schedule);
-  closeFinished(tx, childId);
+  closeFinishedReminders(tx, childId);
   return { dose, followUps: [followUp] };
 };
 
@@ -89,7 +89,7 @@ export const editDose = (tx: Transaction, doseId: string, submission: DoseSubmis
   carryCorrection(tx, before, dose);
   reopenSettledBy(tx, before);
   const followUp = addFormReminder(tx, dose, schedule);
-  new Set([before.childId, childId]).forEach(id => closeFinished(tx, id));
+  new Set([before.childId, childId]).forEach(id => closeFinishedReminders(tx, id));
   const sameDose = sameTime && childId === before.childId && dose.medicineKey === before.medicineKey;
   return { dose, followUps: sameDose && !schedule ? [] : [followUp] };
 };
@@ -100,5 +100,5 @@ export const removeDose = (tx: Transaction, doseId: string, withReminder: boolea
   detachDose(tx, doseId, withReminder);
   doseTable.remove(tx, doseId);
   reopenSettledBy(tx, dose);
-  closeFinished(tx, dose.childId);
+  closeFinishedReminders(tx, dose.childId);
 };

@@ -1,7 +1,7 @@
 import { addChild } from '../children/actions';
 import { leastUsedColor } from '../children/childForm';
 import { newDose } from '../doses/actions';
-import { closeFinished } from '../reminders/actions';
+import { closeFinishedReminders } from '../reminders/actions';
 import type { FollowUp } from '../reminders/questions';
 import { allChildren } from '../storage/children';
 import { doseTable } from '../storage/doses';
@@ -33,7 +33,7 @@ const addSection = (tx: Transaction, { named, owner, newChildId, doses }: Sectio
 /** Saves what a review ticked, with any children it creates. */
 export const addReviewed = (tx: Transaction, sections: Section[]): { count: number; followUps: FollowUp[] } => {
   const doses = sections.flatMap(section => addSection(tx, section)).sort((a, b) => b.givenAt - a.givenAt);
-  new Set(doses.map(dose => dose.childId)).forEach(childId => closeFinished(tx, childId));
+  new Set(doses.map(dose => dose.childId)).forEach(childId => closeFinishedReminders(tx, childId));
   const newest = uniqueBy(doses, dose => `${dose.childId} ${dose.medicineKey}`);
   return { count: doses.length, followUps: newest.map(dose => ({ doseId: dose.id })) };
 };

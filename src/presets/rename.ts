@@ -1,4 +1,4 @@
-import { closeFinished } from '../reminders/actions';
+import { closeFinishedReminders } from '../reminders/actions';
 import { allChildren } from '../storage/children';
 import { dosesOf, doseTable } from '../storage/doses';
 import { allPresets } from '../storage/presets';
@@ -34,6 +34,6 @@ export const renameRecords = (tx: Transaction, preset: Preset, medicineName: str
   for (const { childId, doses, reminders } of recordsNamedAfter(tx, preset)) {
     doses.forEach(dose => doseTable.update(tx, dose.id, { ...renamed, updatedAt: tx.now }));
     reminders.forEach(reminder => reminderTable.update(tx, reminder.id, renamed));
-    closeFinished(tx, childId);
+    closeFinishedReminders(tx, childId);
   }
 };

@@ -7,12 +7,14 @@ import { newId } from '../utils/ids';
 import { standingOf } from './lookup';
 import { buildReminder, type ReminderBasis, type Schedule } from './schedule';
 
-/** Ends each action that can finish or reopen a reminder, so that finished ones are never read again. */
-export const closeFinished = (tx: Transaction, childId: string): void => {
+/** Sets `state` to done on the finished reminders of `childId`. Every action that can finish or reopen one calls it. */
+export const closeFinishedReminders = (tx: Transaction, childId: string): void => {
   for (const reminder of activeReminders(tx, childId)) {
     const { open, occurrences } = standingOf(tx, reminder);
     if (open.length === 0) {
-      reminderTable.update(tx, reminder.id, { state: 'done', lastDueAt: occurrences.pop()?.at ?? null });
+      // A zone change can add an occurrence to a reminder that has none, and `recordTravel` selects by `lastDueAt`.
+      const lastDueAt = occurrences.pop()?.at ?? tx.now;
+      reminderTable.update(tx, reminder.id, { state: 'done', lastDueAt });
     }
   }
 };
@@ -27,7 +29,7 @@ export const recordSkip = (tx: Transaction, reminderId: string, occurrence: stri
 export const addReminder = (tx: Transaction, basis: ReminderBasis, schedule: Schedule): string => {
   const reminder = buildReminder(basis, schedule, tx.now);
   reminderTable.insert(tx, reminder);
-  closeFinished(tx, basis.childId);
+  closeFinishedReminders(tx, basis.childId);
   return reminder.id;
 };
 
@@ -43,7 +45,7 @@ export const editReminder = (tx: Transaction, reminderId: string, basis: Reminde
     reminderTable.update(tx, reminderId, { snoozedOccurrence: null, snoozedAt: null });
     skipsOf(tx, reminderId).forEach(skip => skipTable.remove(tx, skip.id));
   }
-  closeFinished(tx, basis.childId);
+  closeFinishedReminders(tx, basis.childId);
 };
 
 export const cancelReminder = (tx: Transaction, reminderId: string): void =>
@@ -51,7 +53,7 @@ export const cancelReminder = (tx: Transaction, reminderId: string): void =>
 
 export const skipOccurrence = (tx: Transaction, reminderId: string, occurrence: string): void => {
   recordSkip(tx, reminderId, occurrence, null);
-  closeFinished(tx, reminderTable.get(tx, reminderId).childId);
+  closeFinishedReminders(tx, reminderTable.get(tx, reminderId).childId);
 };
 
 /** Only what is overdue can be snoozed, so an old alert's button, or the same press arriving twice, does nothing. */

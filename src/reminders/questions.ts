@@ -3,7 +3,7 @@ import { dosesOf, doseTable, lastDoseOf } from '../storage/doses';
 import { reminderTable } from '../storage/reminders';
 import type { Records, Transaction } from '../storage/store';
 import type { Dose, IntervalTiming, Reminder } from '../types';
-import { cancelReminder, closeFinished, recordSkip } from './actions';
+import { cancelReminder, closeFinishedReminders, recordSkip } from './actions';
 import { openStandings, standingOf } from './lookup';
 import { nearestClockTime, type Occurrence } from './occurrences';
 import { reminderWithDose } from './schedule';
@@ -107,5 +107,5 @@ export const answerQuestion = (tx: Transaction, question: Question, agreed: bool
   } else if (agreed) {
     recordSkip(tx, standing.reminder.id, question.occurrence.key, dose.id);
   }
-  closeFinished(tx, dose.childId);
+  closeFinishedReminders(tx, dose.childId);
 };
