@@ -81,8 +81,7 @@ describe('travel', () => {
 test('a reminder saved after its only clock time is scheduled when a zone change moves that time into the future', async () => {
   const app = scenario('09:00', 'Europe/Berlin');
   await app.remind(daily(['08:00'], '2027-01-12'));
-  app.phone.zone = 'America/New_York';
-  await app.phone.services.resume();
+  await travel(app, 'America/New_York', '03:00');
   await app.synced();
   expect(app.pending()).toEqual(['Tue 08:00']);
 });
