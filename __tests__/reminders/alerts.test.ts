@@ -131,3 +131,12 @@ describe('"Alert again if nothing is logged"', () => {
     expect((await repeating(SIX_A_DAY)).alerts()).toHaveLength(60);
   });
 });
+
+test('a delivered alert is removed when a correction assigns its instant to another occurrence', async () => {
+  const app = scenario();
+  const { dose } = await app.log('10:00', { schedule: every(1, 3) });
+  await app.goTo('11:05');
+  await app.edit(dose.id, { givenAt: app.at('09:00') });
+  expect(app.delivered()).toEqual([]);
+  expect(app.overdue()).toEqual(['Tue 11:00']);
+});

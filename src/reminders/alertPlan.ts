@@ -29,7 +29,7 @@ export interface AlertPlan {
 const LEADS = { due: 'Due', snooze: 'Snoozed, was due', again: 'Nothing logged, was due' };
 const OPEN_THE_APP = 'Open Nightjar to keep reminders coming.';
 
-interface Ring {
+interface Trigger {
   id: string;
   kind: keyof typeof LEADS;
   fireAt: number;
@@ -38,24 +38,24 @@ interface Ring {
   occurrence: Occurrence;
 }
 
-const ringsOf = (child: Child, standing: Standing, repeatUntil: number, now: number): Ring[] =>
+const listTriggers = (child: Child, standing: Standing, repeatUntil: number, now: number): Trigger[] =>
   standing.open.flatMap(occurrence => {
     const { at, lapsesAt } = occurrence;
-    // The instant is part of the id, so an alert that a correction has moved can never pass for the current one.
-    const ring = (kind: Ring['kind'], fireAt: number): Ring => {
-      const id = [child.id, standing.reminder.id, kind, fireAt].join('/');
+    // `id` includes `occurrence.key` and `fireAt`, so the sync cancels an alert when a correction changes either.
+    const createTrigger = (kind: Trigger['kind'], fireAt: number): Trigger => {
+      const id = [child.id, standing.reminder.id, occurrence.key, kind, fireAt].join('/');
       return { id, kind, fireAt, child, standing, occurrence };
     };
     const snoozeAt = snoozeEnd(standing.reminder, occurrence);
-    const repeats = at <= repeatUntil ? ALERT_AGAIN_AFTER.map(delay => ring('again', at + delay)) : [];
+    const repeats = at <= repeatUntil ? ALERT_AGAIN_AFTER.map(delay => createTrigger('again', at + delay)) : [];
     return [
-      ...(snoozeAt && at <= now ? [] : [ring('due', at)]),
-      ...(snoozeAt ? [ring('snooze', snoozeAt)] : repeats),
+      ...(snoozeAt && at <= now ? [] : [createTrigger('due', at)]),
+      ...(snoozeAt ? [createTrigger('snooze', snoozeAt)] : repeats),
     ].filter(({ fireAt }) => fireAt < lapsesAt);
   });
 
-const alertFor = (ring: Ring, time: TimeText, runsOut: boolean): PlannedAlert => {
-  const { id, kind, fireAt, child, standing, occurrence } = ring;
+const createAlert = (trigger: Trigger, time: TimeText, runsOut: boolean): PlannedAlert => {
+  const { id, kind, fireAt, child, standing, occurrence } = trigger;
   const due = `${LEADS[kind]} ${time.weekdayClock(occurrence.at)}`;
   const lastLogged = capitalised(lastLoggedText(standing, at => time.seenFrom(at, fireAt)));
   return {
@@ -80,17 +80,17 @@ export const planAlerts = (records: Records, pending: string[], reserved: number
   const reminders = allChildren(records).flatMap(child =>
     openStandings(records, child.id, MOST_PENDING_ALERTS + 1).map(standing => ({ child, standing })),
   );
-  const rings = reminders
-    .flatMap(({ child, standing }) => ringsOf(child, standing, alertAgain ? now + DAY : -Infinity, now))
+  const triggers = reminders
+    .flatMap(({ child, standing }) => listTriggers(child, standing, alertAgain ? now + DAY : -Infinity, now))
     .sort((a, b) => a.fireAt - b.fireAt || (a.id < b.id ? -1 : 1));
-  const ringing = rings.filter(ring => ring.fireAt <= now).map(ring => ring.id);
-  const future = rings.slice(ringing.length);
+  const ringing = triggers.filter(trigger => trigger.fireAt <= now).map(trigger => trigger.id);
+  const future = triggers.slice(ringing.length);
   const room = MOST_PENDING_ALERTS - reserved - ringing.filter(id => pending.includes(id)).length;
   const soonest = future.slice(0, Math.max(0, room));
-  const last = soonest.length < future.length && soonest.filter(ring => ring.kind !== 'again').pop();
+  const last = soonest.length < future.length && soonest.filter(trigger => trigger.kind !== 'again').pop();
   const time = createTimeText(records, clock24h);
   return {
-    alerts: soonest.map(ring => alertFor(ring, time, ring === last)),
+    alerts: soonest.map(trigger => createAlert(trigger, time, trigger === last)),
     ringing,
     hasReminders: reminders.length > 0,
   };
