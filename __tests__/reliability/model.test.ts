@@ -5,6 +5,8 @@ import { Reference } from './reference';
 import { EVENTS, STEPS, ZONES } from './steps';
 
 const STEPS_PER_RUN = 100;
+/** Shrinking a long run can take an hour. At this timeout, fast-check reports the smallest failure so far. */
+const SHRINK_TIMEOUT_MS = 240_000;
 const DAYS_BEFORE_CLOCK_CHANGES = ['2027-03-12T06:00Z', '2027-03-26T18:00Z', '2027-10-29T06:00Z', '2027-11-05T18:00Z'];
 
 const anyStep = fc.oneof(
@@ -123,7 +125,7 @@ test(
       },
     );
     for (let seed = SEED; seen.steps < sized(3000, 100_000); seed++) {
-      await fc.assert(agreement, { seed, numRuns: 10, unbiased: true });
+      await fc.assert(agreement, { seed, numRuns: 10, unbiased: true, interruptAfterTimeLimit: SHRINK_TIMEOUT_MS });
     }
     expect(Object.keys(seen).sort()).toEqual([
       'at the cap',
