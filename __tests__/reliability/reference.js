@@ -50,7 +50,7 @@ const listClockTimes = memoizeByArguments((times, zone, zoneChanges, firstDay, l
 
 class Reference {
   log = { doses: [], reminders: [] };
-  moves = [];
+  zoneChanges = [];
   alertAgain = false;
 
   constructor(now, zone) {
@@ -59,7 +59,7 @@ class Reference {
 
   travel(zone) {
     if (tzOffset(zone, new Date(this.now)) !== tzOffset(this.zone, new Date(this.now))) {
-      this.moves = [...this.moves, { seenAt: this.now, zone: this.zone }].slice(-10);
+      this.zoneChanges = [...this.zoneChanges, { seenAt: this.now, zone: this.zone }];
     }
     this.zone = zone;
   }
@@ -69,7 +69,7 @@ class Reference {
   }
 
   getClockTimes({ times, start }, from, to) {
-    const zoneChanges = this.moves.filter(change => change.seenAt > start);
+    const zoneChanges = this.zoneChanges.filter(change => change.seenAt > start);
     return listClockTimes(times, this.zone, zoneChanges, Math.floor(from / DAY), Math.floor(to / DAY));
   }
 

@@ -85,3 +85,14 @@ test('a reminder saved after its only clock time is scheduled when a zone change
   await app.synced();
   expect(app.pending()).toEqual(['Tue 08:00']);
 });
+
+test('an overdue occurrence keeps its instant through 12 zone changes', async () => {
+  const app = scenario('06:00', 'Europe/Berlin');
+  await app.remind(daily(['08:00'], '2027-01-12'));
+  const expectedDueAt = app.at('08:00');
+  for (let day = 13; day < 19; day++) {
+    await travel(app, 'Europe/London', `2027-01-${day} 06:00`);
+    await travel(app, 'America/New_York', `2027-01-${day} 12:00`);
+  }
+  expect(app.standings()[0].overdue.at).toBe(expectedDueAt);
+});

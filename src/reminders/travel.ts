@@ -5,7 +5,8 @@ import type { Moment, OffsetTable, Travel, Zone, ZoneChange } from '../types';
 const GRID = 91 * DAY;
 const SPAN = 6 * GRID;
 const PROBE_STEP = 7 * DAY;
-const CHANGES_KEPT = 10;
+/** Bounds the stored list. Dropping a change can shift the due times that precede it, so the limit is high. */
+const MAX_ZONE_CHANGES = 100;
 
 export const zoneFromTable =
   (table: OffsetTable): Zone =>
@@ -33,7 +34,7 @@ const tableOf = ({ now, zone }: Moment): OffsetTable => {
 /** The stored changes, and one that is being seen just now, so that status is right before it has been written. */
 export const zoneChangesAt = ({ offsets, changes }: Travel, { now, zone }: Moment): ZoneChange[] =>
   offsets.length > 0 && zoneFromTable(offsets)(now) !== zone(now)
-    ? [...changes, { seenAt: now, before: offsets }].slice(-CHANGES_KEPT)
+    ? [...changes, { seenAt: now, before: offsets }].slice(-MAX_ZONE_CHANGES)
     : changes;
 
 /** What should be stored about the zone now, or null if that is stored already. */
