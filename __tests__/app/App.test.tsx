@@ -61,6 +61,19 @@ describe('the Dose form on iOS', () => {
     expect(app.doses()).toMatchObject([{ unit: expectedUnit }]);
   });
 
+  test('the unit sheet accepts a new selection after Cancel', async () => {
+    const app = await open();
+    await fillDose();
+    await press('Unit: mL');
+    fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'mg');
+    await press('Cancel');
+    await press('Unit: mL');
+    fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'tablet');
+    await press('Done');
+    await press('Save for Mia');
+    expect(app.doses()).toMatchObject([{ unit: 'tablet' }]);
+  });
+
   test('uses the time selected in the date sheet', async () => {
     const app = await open();
     await fillDose();
